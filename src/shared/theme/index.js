@@ -1,0 +1,3 @@
+export * from './surfaceStyles';
+export * from './tokens';
+export * from './typography';

@@ -1,0 +1,1 @@
+export const ACTIVITIES = ['run', 'cycle', 'gym', 'hike', 'sauna', 'other'];

@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+import { showMessage } from 'react-native-flash-message';
+
+/** Shows and announces `message`. `tone` is 'success', 'info' or 'error'. */
+export function showToast(tone, message) {
+  showMessage({ message, type: tone });
+  AccessibilityInfo.announceForAccessibility(message);
+}
