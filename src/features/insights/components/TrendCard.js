@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { SegmentedPicker } from '@/shared/components/SegmentedPicker';
+import { spacing } from '@/shared/theme';
+
+import { InteractiveTrend } from './InteractiveTrend';
+import { TrendFrame } from './TrendFrame';
+import { filterRecentSessions } from '../utils/trendData';
+
+/** Each `value` is a number of days, or null for no limit. */
+const RANGE_OPTIONS = [
+  { value: 92, label: '3 months' },
+  { value: 365, label: '1 year' },
+  { value: null, label: 'All' },
+];
+
+export function TrendCard({ sessions }) {
+  const [dayCount, setDayCount] = useState(null);
+  const rangeSessions = useMemo(
+    () => filterRecentSessions(sessions, dayCount, new Date()),
+    [sessions, dayCount],
+  );
+
+  return (
+    <TrendFrame>
+      {rangeSessions.length > 0 ? (
+        <InteractiveTrend sessions={rangeSessions} />
+      ) : (
+        <View style={styles.emptyRange}>
+          <AppText preset="heading" isCentered>
+            No sessions in this range
+          </AppText>
+          <AppText preset="caption" isCentered>
+            Choose a longer range, or log a new test.
+          </AppText>
+        </View>
+      )}
+      <View style={styles.rangePicker}>
+        <SegmentedPicker
+          label="Range"
+          options={RANGE_OPTIONS}
+          value={dayCount}
+          onChange={setDayCount}
+        />
+      </View>
+    </TrendFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as the summary and the chart, so that the range picker does not move.
+  emptyRange: { gap: spacing.xs, justifyContent: 'center', minHeight: 248, padding: spacing.lg },
+  rangePicker: { paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
+});
