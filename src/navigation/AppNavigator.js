@@ -8,11 +8,11 @@ import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { InsightsScreen } from '@/features/insights/screens/InsightsScreen';
 import { PlanScreen } from '@/features/plan/screens/PlanScreen';
 import { PaywallScreen } from '@/features/pro/screens/PaywallScreen';
+import { HeaderUnitPicker } from '@/features/sessions/components/form/HeaderUnitPicker';
 import { EditSessionScreen } from '@/features/sessions/screens/EditSessionScreen';
 import { NewTestScreen } from '@/features/sessions/screens/NewTestScreen';
 import { ResultScreen } from '@/features/sessions/screens/ResultScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
-import { UnitSystemPicker } from '@/shared/components/UnitSystemPicker';
 import { ROUTES } from '@/shared/routes';
 
 import { navigationTheme } from './navigationTheme';
@@ -29,10 +29,7 @@ const HEADER_OPTIONS = {
 };
 
 const FORM_OPTIONS = {
-  // The navigation bar has a fixed height, so the text scale of its control is capped.
-  headerRight: () => (
-    <UnitSystemPicker metricLabel="kg" imperialLabel="lb" maxFontSizeMultiplier={1.4} />
-  ),
+  headerRight: () => <HeaderUnitPicker />,
   headerRightBackgroundVisible: false,
 };
 

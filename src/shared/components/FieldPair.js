@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
 import { FieldError } from './FormField';
 import { useContentLayout } from '../hooks/useContentLayout';
 import { spacing } from '../theme';
 
 /**
  * Lays two fields out side by side, with their errors at full width below. When the content is
- * narrower than `minWidth`, it stacks them, each above its own error.
+ * narrower than `minWidth`, it stacks them, each above its own error. `hint` shows while there
+ * is no error.
  */
-export function FieldPair({ minWidth, firstField, firstError, secondField, secondError }) {
+export function FieldPair({ minWidth, firstField, firstError, secondField, secondError, hint }) {
   const { textWidth } = useContentLayout();
   const isStacked = textWidth < minWidth;
 
@@ -23,6 +25,7 @@ export function FieldPair({ minWidth, firstField, firstError, secondField, secon
       </View>
       {!isStacked && <FieldError error={firstError} />}
       <FieldError error={secondError} />
+      {hint && !firstError && !secondError && <AppText preset="caption">{hint}</AppText>}
     </View>
   );
 }

@@ -8,13 +8,16 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { useContentLayout } from '../hooks/useContentLayout';
-import { applyOpacity, colors, spacing } from '../theme';
+import { applyOpacity, colors, minHeights, spacing } from '../theme';
 
 /** KeyboardToolbar's fixed height. */
 const TOOLBAR_HEIGHT = 42;
 
 /** Space below the focused input for a three-line error message. */
 const ERROR_CLEARANCE = 72;
+
+/** The border, the top padding and one button. A correct estimate saves a render after layout. */
+const BUTTON_FOOTER_HEIGHT = 1 + spacing.md + minHeights.button;
 
 const TOOLBAR_COLORS = {
   primary: colors.accent,
@@ -28,7 +31,9 @@ const TOOLBAR_THEME = { light: TOOLBAR_COLORS, dark: TOOLBAR_COLORS };
 export function FormScreen({ scrollViewRef, footer, children }) {
   const { gutter, bottomPadding } = useContentLayout();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(
+    footer ? BUTTON_FOOTER_HEIGHT + bottomPadding : 0,
+  );
 
   // Above the keyboard the footer needs no safe-area padding, so that part slides behind it.
   const hiddenFooterHeight = footer ? bottomPadding - spacing.lg : 0;
@@ -66,7 +71,7 @@ export function FormScreen({ scrollViewRef, footer, children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  content: { gap: spacing.md, paddingTop: spacing.sm },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
   footer: {
     backgroundColor: colors.surface,
     borderTopColor: colors.outline,

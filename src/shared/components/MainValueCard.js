@@ -27,12 +27,13 @@ export function MainValueCard({ label, badge, value, symbol, children }) {
 
 const styles = StyleSheet.create({
   card: { ...surfaceStyles.card, overflow: 'hidden' },
-  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  body: { paddingHorizontal: spacing.lg, paddingTop: 14 },
   footer: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
-    padding: spacing.lg,
-    paddingTop: 26,
+    paddingBottom: 14,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 22,
   },
 });

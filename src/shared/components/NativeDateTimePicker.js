@@ -17,7 +17,6 @@ function IosPicker({ value, onChange, onClose }) {
   return (
     <BottomPanel title="Date and time" onClose={onClose}>
       <DateTimePicker
-        testID="ios-date-time-picker"
         mode="datetime"
         display="spinner"
         themeVariant="dark"

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 13,
+    paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
 });

@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, radius } from '../theme';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import { useContentLayout } from '../hooks/useContentLayout';
+import { applyOpacity, colors, radius, spacing } from '../theme';
 
 /** Two concentric accent circles around an icon or the logo. They are tighter on a short window. */
 export function RingFrame({ children }) {
-  const { height } = useWindowDimensions();
-  const padding = height < SHORT_WINDOW_HEIGHT ? 7 : 16;
+  const { isShortWindow } = useContentLayout();
+  const padding = isShortWindow ? spacing.sm : spacing.lg;
 
   return (
     <View style={[styles.ring, styles.outerRing, { padding }]}>

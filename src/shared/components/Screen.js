@@ -37,7 +37,7 @@ export function Screen({ header, footer, children }) {
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background, flex: 1 },
-  header: { paddingVertical: spacing.xs },
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
+  header: { paddingBottom: spacing.sm, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
   footer: { gap: spacing.xs, paddingTop: spacing.md },
 });

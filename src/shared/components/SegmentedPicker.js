@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { RadioOption } from './RadioOption';
+import { useContentLayout } from '../hooks/useContentLayout';
+import { colors, radius, spacing } from '../theme';
 
 /** Selects one of `options`, each `{ value, label }`. */
 export function SegmentedPicker({ label, options, value, onChange, maxFontSizeMultiplier }) {
+  const { hasLargeText } = useContentLayout();
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <View style={styles.track} />
@@ -17,7 +20,7 @@ export function SegmentedPicker({ label, options, value, onChange, maxFontSizeMu
             label={option.label}
             isSelected={isSelected}
             onSelect={() => onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, !hasLargeText && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -54,12 +57,13 @@ const styles = StyleSheet.create({
     top: TRACK_INSET,
   },
   option: { flexGrow: 1, paddingVertical: TRACK_INSET + SEGMENT_INSET },
+  equalWidth: { flexBasis: 0 },
   segment: {
     borderRadius: radius.input - SEGMENT_INSET,
     flexGrow: 1,
     justifyContent: 'center',
     overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
   selectedSegment: { backgroundColor: colors.accent },
 });

@@ -14,6 +14,9 @@ import { colors, spacing, surfaceStyles } from '../theme';
 
 const TOAST_DURATION_MS = 4000;
 
+/** Keeps the toast below the Back and Close buttons. */
+const HEADER_CLEARANCE = 60;
+
 const TONE_ICONS = {
   success: { glyph: IconCircleCheck, color: colors.success },
   info: { glyph: IconInfoCircle, color: colors.accent },
@@ -43,7 +46,7 @@ function Toast({ message: { message, type } }) {
       label={message}
       accessibilityHint="Dismisses this message"
       onPress={() => hideMessage()}
-      style={[styles.toast, { marginHorizontal: gutter, marginTop: insets.top + spacing.xs }]}
+      style={[styles.toast, { marginHorizontal: gutter, marginTop: insets.top + HEADER_CLEARANCE }]}
     >
       <Icon {...TONE_ICONS[type]} />
       <AppText>{message}</AppText>

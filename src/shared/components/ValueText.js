@@ -23,7 +23,11 @@ export function LargeValueText({ value, symbol }) {
   const fontSize = Math.min(textPresets.numberLarge.fontSize, contentWidth * LARGE_FONT_SIZE_RATIO);
 
   return (
-    <AppText preset="numberLarge" maxFontSizeMultiplier={1} style={{ fontSize }}>
+    <AppText
+      preset="numberLarge"
+      maxFontSizeMultiplier={1}
+      style={[styles.largeValue, { fontSize }]}
+    >
       {value}
       <AppText
         preset="heading"
@@ -38,6 +42,7 @@ export function LargeValueText({ value, symbol }) {
 }
 
 const styles = StyleSheet.create({
+  largeValue: { marginTop: -6 },
   // On a phone, the line height of nested text applies to the whole line and would clip the value.
   symbol: { letterSpacing: 0, lineHeight: null },
 });

@@ -26,10 +26,10 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   tile: {
     ...surfaceStyles.card,
-    gap: spacing.xs,
+    gap: 2,
     justifyContent: 'space-between',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingVertical: 13,
+    paddingVertical: spacing.md,
   },
 });

@@ -5,6 +5,7 @@ import { spacing } from '../theme';
 
 const MAX_CONTENT_WIDTH = 520;
 const NARROW_WINDOW_WIDTH = 380;
+const SHORT_WINDOW_HEIGHT = 700;
 
 /** The `textWidth` that two columns of text need. */
 const TWO_COLUMN_TEXT_WIDTH = 270;
@@ -14,10 +15,11 @@ const TWO_COLUMN_TEXT_WIDTH = 270;
  * - `contentWidth`, and the `gutter` on each side of it;
  * - `bottomPadding`, which clears the home indicator or the Android navigation bar;
  * - `textWidth`, which is `contentWidth` divided by the system text scale;
- * - `hasLargeText`, which is true when two columns of text no longer fit.
+ * - `hasLargeText`, which is true when two columns of text no longer fit;
+ * - `isShortWindow`, which is true when decoration would push content out of view.
  */
 export function useContentLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const minGutter = width < NARROW_WINDOW_WIDTH ? spacing.lg : spacing.xl;
   const contentWidth = Math.min(width - 2 * minGutter, MAX_CONTENT_WIDTH);
@@ -29,5 +31,6 @@ export function useContentLayout() {
     bottomPadding: Math.max(insets.bottom + spacing.xs, spacing.lg),
     textWidth,
     hasLargeText: textWidth < TWO_COLUMN_TEXT_WIDTH,
+    isShortWindow: height < SHORT_WINDOW_HEIGHT,
   };
 }

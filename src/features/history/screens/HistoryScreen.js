@@ -14,6 +14,12 @@ import { formatMonth } from '@/shared/utils/dateFormat';
 import { HistoryRow } from '../components/HistoryRow';
 import { groupByMonth } from '../utils/groupByMonth';
 
+/** About one window of rows. FlashList's default of 2 takes six layout passes to fill it. */
+const INITIAL_ROW_COUNT = 12;
+
+/** The distance beyond the viewport in which rows are mounted. */
+const DRAW_DISTANCE = 250;
+
 export function HistoryScreen() {
   const { gutter, bottomPadding } = useContentLayout();
   const sessions = useSelector(selectSessions);
@@ -37,6 +43,8 @@ export function HistoryScreen() {
       getItemType={getItemType}
       // By default FlashList keeps the visible position, which would hide a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={{ initialDrawBatchSize: INITIAL_ROW_COUNT }}
       indicatorStyle="white"
       contentContainerStyle={{ paddingBottom: bottomPadding, paddingHorizontal: gutter }}
     />

@@ -38,7 +38,7 @@ export function SessionScreen({ navigation, route }) {
   }
 
   const footer = (
-    <ButtonRow>
+    <ButtonRow hasEqualWidths>
       <ActionButton
         label="Delete"
         glyph={IconTrash}

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/shared/theme';
 
 /** Blurs `background` and hides it from screen readers. `children` are centered above it. */
-export function BlurOverlay({ background, intensity, children }) {
+export function BlurOverlay({ background, intensity, style, children }) {
   const targetRef = useRef(null);
 
   return (
-    <View>
+    <View style={style}>
       <View aria-hidden>
         {/* Android blurs only a BlurTargetView that is mounted before the BlurView. */}
         <BlurTargetView ref={targetRef} style={styles.target}>

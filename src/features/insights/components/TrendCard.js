@@ -1,9 +1,11 @@
+import IconChartLine from '@tabler/icons-react-native/IconChartLine';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
+import { IconTile } from '@/shared/components/IconTile';
 import { SegmentedPicker } from '@/shared/components/SegmentedPicker';
-import { spacing } from '@/shared/theme';
+import { colors, spacing } from '@/shared/theme';
 
 import { InteractiveTrend } from './InteractiveTrend';
 import { TrendFrame } from './TrendFrame';
@@ -29,6 +31,7 @@ export function TrendCard({ sessions }) {
         <InteractiveTrend sessions={rangeSessions} />
       ) : (
         <View style={styles.emptyRange}>
+          <IconTile glyph={IconChartLine} color={colors.accent} />
           <AppText preset="heading" isCentered>
             No sessions in this range
           </AppText>
@@ -51,6 +54,12 @@ export function TrendCard({ sessions }) {
 
 const styles = StyleSheet.create({
   // As tall as the summary and the chart, so that the range picker does not move.
-  emptyRange: { gap: spacing.xs, justifyContent: 'center', minHeight: 248, padding: spacing.lg },
+  emptyRange: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    justifyContent: 'center',
+    minHeight: 248,
+    padding: spacing.lg,
+  },
   rangePicker: { paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -108,6 +108,7 @@ function renderSelectedDot({ x, y, point }) {
 }
 
 const styles = StyleSheet.create({
-  dateLabels: { paddingBottom: spacing.sm, paddingLeft: 44, paddingRight: spacing.lg },
-  centered: { justifyContent: 'center' },
+  dateLabels: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  // The y axis labels shift the center of the plot to the right.
+  centered: { justifyContent: 'center', paddingLeft: 40 },
 });

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { RadioOption } from '@/shared/components/RadioOption';
-import { colors, spacing, surfaceStyles } from '@/shared/theme';
+import { useContentLayout } from '@/shared/hooks/useContentLayout';
+import { colors, surfaceStyles } from '@/shared/theme';
 import { formatDuration } from '@/shared/utils/duration';
 
 const PRESETS = [
@@ -14,6 +15,9 @@ const PRESETS = [
 ];
 
 export function DurationPresets({ durationMin, onSelect }) {
+  const { hasLargeText } = useContentLayout();
+  const flexBasis = hasLargeText ? '30%' : '15%';
+
   return (
     <View role="radiogroup" aria-label="Common durations" style={styles.group}>
       {PRESETS.map((preset) => {
@@ -24,7 +28,7 @@ export function DurationPresets({ durationMin, onSelect }) {
             label={formatDuration(preset.durationMin)}
             isSelected={isSelected}
             onSelect={() => onSelect(preset.durationMin)}
-            style={[styles.option, isSelected && surfaceStyles.selected]}
+            style={[styles.option, { flexBasis }, isSelected && surfaceStyles.selected]}
           >
             <AppText preset="bodyStrong" color={isSelected ? colors.accent : colors.foreground}>
               {preset.shortLabel}
@@ -44,6 +48,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
   },
 });

@@ -19,12 +19,12 @@ const BENEFITS = [
   {
     glyph: IconChartLine,
     title: 'Full trend charts',
-    description: 'See your rate change over the season',
+    description: 'See your rate over the season',
   },
   {
     glyph: IconTemperature,
     title: 'Temperature insights',
-    description: 'A rate and a plan for each heat band',
+    description: 'A rate and a plan per heat band',
   },
 ];
 

@@ -13,8 +13,8 @@ export function PriceCard({ price, onRetry }) {
     return (
       <NoticeCard
         glyph={IconCloudOff}
-        title="Purchases aren’t available on this device."
-        message="The sweat test and the planner still work. Delete a session to log another."
+        title="Purchases aren’t available on this device"
+        message="Your free sessions still work. At the limit, delete one to log another."
       />
     );
   }

@@ -5,16 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionButton } from '@/shared/components/ActionButton';
-import { AppText } from '@/shared/components/AppText';
-import { Logo } from '@/shared/components/Logo';
-import { RingFrame } from '@/shared/components/RingFrame';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { Screen } from '@/shared/components/Screen';
 import { TextButton } from '@/shared/components/TextButton';
+import { useContentLayout } from '@/shared/hooks/useContentLayout';
 import { selectIsPro } from '@/shared/state/settingsSlice';
-import { colors, spacing } from '@/shared/theme';
+import { spacing } from '@/shared/theme';
 
 import { BenefitList } from '../components/BenefitList';
+import { PaywallHeading } from '../components/PaywallHeading';
 import { PriceCard } from '../components/PriceCard';
 import { usePrice } from '../hooks/usePrice';
 import { selectActiveRequest } from '../state/billingSlice';
@@ -26,6 +25,7 @@ export function PaywallScreen({ navigation }) {
   const isPro = useSelector(selectIsPro);
   const activeRequest = useSelector(selectActiveRequest);
   const { price, reloadPrice } = usePrice();
+  const { hasLargeText } = useContentLayout();
 
   useEffect(() => {
     if (isPro && isFocused) navigation.goBack();
@@ -37,8 +37,12 @@ export function PaywallScreen({ navigation }) {
     </View>
   );
 
+  // The price stays in view beside Unlock, unless large text would make the footer fill the window.
+  const priceCard = <PriceCard price={price} onRetry={reloadPrice} />;
+
   const footer = (
     <>
+      {!hasLargeText && <View style={styles.pinnedPrice}>{priceCard}</View>}
       <ActionButton
         label="Unlock"
         isBusy={activeRequest === 'purchase'}
@@ -56,24 +60,14 @@ export function PaywallScreen({ navigation }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <RingFrame>
-        <Logo size={62} />
-      </RingFrame>
-      <View style={styles.titles}>
-        <AppText role="heading" preset="title" isCentered>
-          Sweatgauge Pro
-        </AppText>
-        <AppText color={colors.foregroundMuted} isCentered>
-          Know your sweat rate in any weather.
-        </AppText>
-      </View>
+      <PaywallHeading />
+      {hasLargeText && priceCard}
       <BenefitList />
-      <PriceCard price={price} onRetry={reloadPrice} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-end' },
-  titles: { gap: spacing.xs, paddingBottom: spacing.sm },
+  pinnedPrice: { marginBottom: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { NumberInput } from '@/shared/components/NumberInput';
 import { parseDurationPart } from '../../utils/durationInput';
 
 /** The content width in which this field fits beside another, for FieldPair's `minWidth`. */
-export const DURATION_PAIR_WIDTH = 340;
+export const DURATION_PAIR_WIDTH = 326;
 
 export function DurationField({ ref, label, input, hasError, onChange, onBlur }) {
   // With 0 hours the duration is incomplete until the minutes are typed, so it is not reported.

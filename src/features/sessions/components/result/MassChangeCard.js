@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     ...surfaceStyles.card,
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
   row: { alignItems: 'center', flexDirection: 'row', paddingRight: spacing.sm },
   column: { flex: 1 },

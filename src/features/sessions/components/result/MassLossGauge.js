@@ -33,6 +33,7 @@ const ARC_PROPS = { fill: 'none', strokeWidth: 13, strokeLinecap: 'round' };
 /** A half-circle gauge of `massLossPct`. A gain leaves the arc empty and reads as "+0.4%". */
 export function MassLossGauge({ label, massLossPct, color }) {
   const filledFraction = useSharedValue(0);
+  const isGain = massLossPct < 0;
   const valueText = formatPercent(Math.abs(massLossPct));
 
   useEffect(() => {
@@ -92,10 +93,10 @@ export function MassLossGauge({ label, massLossPct, color }) {
           {...CENTER}
           fill={color}
           fontFamily={fontFamilies.number}
-          fontSize={38}
+          fontSize={isGain ? 32 : 38}
           textAnchor="middle"
         >
-          {massLossPct < 0 ? `+${valueText}` : valueText}
+          {isGain ? `+${valueText}` : valueText}
         </SvgText>
       </Svg>
     </View>
