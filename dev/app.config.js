@@ -11,4 +11,5 @@ module.exports = {
   userInterfaceStyle,
   backgroundColor,
   platforms: [...expo.platforms, 'web'],
+  web: { favicon: '../assets/icon.png' },
 };

@@ -5,11 +5,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-
 import { BrowserConfirmationHost, requestBrowserConfirmation } from './browser/browserConfirmation';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { createFakeBilling } from './fakes/createFakeBilling';
 import { createScenarioServices } from './scenarios/createScenarioServices';
+import './browser/preview.css';
 
 const isBrowser = Platform.OS === 'web';
 const queryParams = new URLSearchParams(isBrowser ? window.location.search : '');

@@ -29,7 +29,7 @@ export function BrowserConfirmationHost() {
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
       <BottomPanel title={dialog.title} onClose={() => closeDialog(false)}>
         <AppText color={colors.foregroundMuted}>{dialog.message}</AppText>
-        <ButtonRow>
+        <ButtonRow hasEqualWidths>
           <ActionButton
             label={dialog.cancelLabel}
             variant="secondary"

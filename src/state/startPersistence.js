@@ -41,11 +41,16 @@ export async function startPersistence(store, storage) {
       predicate: requiresWrite,
       effect(action) {
         if (allDataDeleted.match(action)) synchronizer.scheduleDeletion();
-        writeQueue = writeQueue.then(() => writeChanges(action));
+        writeQueue = writeQueue.then(yieldToRenderer).then(() => writeChanges(action));
       },
     }),
   );
   return loadStatus;
+}
+
+/** Lets the result of a tap reach the screen before thousands of sessions are serialized. */
+function yieldToRenderer() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function requiresWrite(action, state, previousState) {
