@@ -1,0 +1,13 @@
+const { testEnvironment } = require('jest-expo/jest-preset');
+
+const ReactNativeEnvironment = require(testEnvironment);
+
+/** Adds `global.setTimeZone`. A test cannot set TZ itself, because its `process.env` is a copy. */
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+};
