@@ -77,6 +77,7 @@ export function listScreenStates(unitSystem) {
 
     ['history-empty', 'empty', 'History'],
     ['history', 'season', 'History'],
+    ['history-after-detail', 'season', 'History', 'Hike', 'History, back'],
     ['history-large', 'large-history', 'History'],
     ['detail', 'season', latest],
     ['detail-widest', 'widest-values', latest],

@@ -20,7 +20,10 @@ export const DEVICES = {
 export async function launchPreview() {
   const executablePath =
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY], { cwd: 'dev', encoding: 'utf8' });
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY], {
+    cwd: 'dev',
+    encoding: 'utf8',
+  });
 
   const browser = await launch({
     executablePath,

@@ -22,7 +22,9 @@ export async function pressControl(page, label) {
 /** Replaces the text of each input. `textsByLabel` is keyed by the start of the input's label. */
 export async function fillInputs(page, textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await page.locator(`:is(input, textarea)[aria-label^="${label}"]`).click({ count: 3 });
+    const input = await page.waitForSelector(`input[aria-label^="${label}"]`, { visible: true });
+    await input.focus();
+    await input.evaluate((element) => element.select());
     await page.keyboard.press('Backspace');
     await page.keyboard.type(text);
   }
