@@ -92,7 +92,7 @@ export function listScreenStates(unitSystem) {
     ['insights-equal-timestamps', 'equal-timestamps', 'Insights'],
     ['insights-empty-range', 'old-sessions', 'Insights', '3 months'],
     ['insights-large', 'large-history', 'Insights'],
-    ['insights-large-year', 'large-history', 'Insights', '1 year'],
+    ['insights-large-all', 'large-history', 'Insights', 'All'],
 
     ['paywall', 'free-limit', 'New test'],
     ['paywall-loading', 'billing-slow', 'New test'],

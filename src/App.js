@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -21,6 +20,9 @@ const LOAD_ERROR_MESSAGES = {
   damaged: 'Some saved sessions are damaged and couldn’t be loaded.',
 };
 
+/** The text is English and the chart's time axis runs left to right, so no locale mirrors the layout. */
+const ROOT_STYLE = { backgroundColor: colors.background, direction: 'ltr', flex: 1 };
+
 SplashScreen.preventAutoHideAsync();
 
 /**
@@ -36,7 +38,7 @@ export function App({ services }) {
   if (!loadResult || !(areFontsLoaded || fontError)) return null;
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={ROOT_STYLE}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
@@ -66,7 +68,3 @@ function AppContent({ loadStatus }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { backgroundColor: colors.background, flex: 1 },
-});

@@ -16,3 +16,9 @@ body {
 [data-testid='keyboard.toolbar'] {
   display: none !important;
 }
+
+/* The app draws its own focus border. */
+input:not([type='datetime-local']),
+textarea {
+  outline: none;
+}

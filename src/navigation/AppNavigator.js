@@ -37,7 +37,7 @@ export function AppNavigator() {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} direction="ltr">
       <Stack.Navigator
         screenOptions={{ ...HEADER_OPTIONS, animation: isMotionReduced ? 'fade' : 'default' }}
       >

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createSampleSession, generateSessions } from '../../dev/scenarios/sampleData';
-import { renderApp, restartApp } from '../helpers/renderApp';
+import { advanceTime, renderApp, restartApp } from '../helpers/renderApp';
 import { readStoredValue } from '../helpers/storedValues';
 import { BASIC_INPUTS, getInput, pressButtons, submitSessionForm } from '../helpers/userActions';
 
@@ -41,6 +41,7 @@ test('a failed write shows the result, with a toast', async () => {
   storage.unwritableKeys = ['sessions'];
 
   await submitSessionForm(user, BASIC_INPUTS);
+  await advanceTime(3000);
 
   expect(screen.getByText('1,500 mL/h')).toBeOnTheScreen();
   expect(screen.getByText(/^Couldn’t save to this device/)).toBeOnTheScreen();

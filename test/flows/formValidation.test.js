@@ -92,6 +92,15 @@ test('Save with errors shows a toast', async () => {
   expect(screen.getByText('Not saved yet. Check the highlighted fields.')).toBeOnTheScreen();
 });
 
+test('a successful Save hides the toast of an earlier attempt', async () => {
+  await pressButtons(user, 'Save');
+  await fillInputs(user, BASIC_INPUTS);
+
+  await pressButtons(user, 'Save');
+
+  expect(screen.queryByText(/^Not saved yet/)).not.toBeOnTheScreen();
+});
+
 test('Save focuses the first invalid input', async () => {
   await fillInputs(user, { weightBefore: '70' });
 

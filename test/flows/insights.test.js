@@ -95,11 +95,25 @@ describe('the trend chart', () => {
   });
 
   test('draws 4,000 sessions as a decimated line with no dots', async () => {
-    await openInsights(generateSessions(4000, 1));
+    const { user } = await openInsights(generateSessions(4000, 1));
+
+    await selectOption(user, 'All');
 
     expect(getChartDots()).toHaveLength(0);
     expect(getChartPaths().at(-1).split('L').length).toBeLessThanOrEqual(120);
   });
+
+  test.each([
+    { sessionCount: 60, expectedRange: 'All' },
+    { sessionCount: 61, expectedRange: '1 year' },
+  ])(
+    'opens on "$expectedRange" with $sessionCount sessions in the last year',
+    async ({ sessionCount, expectedRange }) => {
+      await openInsights(generateSessions(sessionCount, 1));
+
+      expect(screen.getByRole('radio', { name: expectedRange })).toBeChecked();
+    },
+  );
 
   test('shows the touched session above it', async () => {
     await openInsights([createPastSession(9, 800), createPastSession(0, 1000)]);

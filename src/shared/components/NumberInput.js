@@ -52,8 +52,6 @@ const styles = StyleSheet.create({
     color: colors.foreground,
     flex: 1,
     minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     paddingLeft: 14,
     paddingRight: 0,
     paddingVertical: spacing.xs,

@@ -2,17 +2,19 @@ import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import { StyleSheet } from 'react-native';
-import FlashMessage, { hideMessage } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import FlashMessage from 'react-native-flash-message';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TouchTarget } from './TouchTarget';
 import { useContentLayout } from '../hooks/useContentLayout';
-import { colors, spacing, surfaceStyles } from '../theme';
+import { applyOpacity, colors, spacing, surfaceStyles } from '../theme';
+import { hideToast } from '../utils/toast';
 
 const TOAST_DURATION_MS = 4000;
+const ENTERING_ANIMATION = FadeInUp.duration(200);
 
 /** Keeps the toast below the Back and Close buttons. */
 const HEADER_CLEARANCE = 60;
@@ -23,14 +25,15 @@ const TONE_ICONS = {
   error: { glyph: IconAlertTriangle, color: colors.danger },
 };
 
-/** Renders the toasts of `showToast`. */
+/**
+ * Renders the toasts of `showToast`. The library's animation is off, because it drops a toast that
+ * is shown while the previous one is fading out.
+ */
 export function ToastHost() {
-  const isMotionReduced = useReducedMotion();
-
   return (
     <FlashMessage
       position="top"
-      animated={!isMotionReduced}
+      animated={false}
       duration={TOAST_DURATION_MS}
       MessageComponent={Toast}
     />
@@ -40,17 +43,24 @@ export function ToastHost() {
 function Toast({ message: { message, type } }) {
   const insets = useSafeAreaInsets();
   const { gutter } = useContentLayout();
+  const icon = TONE_ICONS[type];
 
   return (
-    <TouchTarget
-      label={message}
-      accessibilityHint="Dismisses this message"
-      onPress={() => hideMessage()}
-      style={[styles.toast, { marginHorizontal: gutter, marginTop: insets.top + HEADER_CLEARANCE }]}
+    <Animated.View
+      key={message}
+      entering={ENTERING_ANIMATION}
+      style={{ marginHorizontal: gutter, marginTop: insets.top + HEADER_CLEARANCE }}
     >
-      <Icon {...TONE_ICONS[type]} />
-      <AppText>{message}</AppText>
-    </TouchTarget>
+      <TouchTarget
+        label={message}
+        accessibilityHint="Dismisses this message"
+        onPress={hideToast}
+        style={[styles.toast, { borderColor: applyOpacity(icon.color, 0.5) }]}
+      >
+        <Icon {...icon} />
+        <AppText>{message}</AppText>
+      </TouchTarget>
+    </Animated.View>
   );
 }
 

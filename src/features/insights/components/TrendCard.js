@@ -9,17 +9,10 @@ import { colors, spacing } from '@/shared/theme';
 
 import { InteractiveTrend } from './InteractiveTrend';
 import { TrendFrame } from './TrendFrame';
-import { filterRecentSessions } from '../utils/trendData';
-
-/** Each `value` is a number of days, or null for no limit. */
-const RANGE_OPTIONS = [
-  { value: 92, label: '3 months' },
-  { value: 365, label: '1 year' },
-  { value: null, label: 'All' },
-];
+import { filterRecentSessions, getInitialDayCount, RANGE_OPTIONS } from '../utils/trendData';
 
 export function TrendCard({ sessions }) {
-  const [dayCount, setDayCount] = useState(null);
+  const [dayCount, setDayCount] = useState(() => getInitialDayCount(sessions, new Date()));
   const rangeSessions = useMemo(
     () => filterRecentSessions(sessions, dayCount, new Date()),
     [sessions, dayCount],

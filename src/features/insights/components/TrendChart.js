@@ -11,12 +11,11 @@ import { bandColors, colors, fontFamilies, spacing, surfaceStyles } from '@/shar
 import { formatDate } from '@/shared/utils/dateFormat';
 import { formatNumber, formatQuantity, formatSessionCount } from '@/shared/utils/numberFormat';
 
-import { createTrendData } from '../utils/trendData';
+import { createTrendData, MAX_DOT_COUNT } from '../utils/trendData';
 
 const CHART_HEIGHT = 170;
 
-/** With more points the dots would overlap, so the chart draws only a thin, decimated line. */
-const MAX_DOT_COUNT = 60;
+/** A longer line is decimated to the minimum and maximum of each bucket. */
 const MAX_LINE_POINT_COUNT = 120;
 
 const CHART_THEME = {
@@ -77,7 +76,11 @@ export function TrendChart({ sessions, selectedSession, onSelect }) {
       />
       <SplitRow aria-hidden style={[styles.dateLabels, firstDate === lastDate && styles.centered]}>
         <AppText preset="caption">{firstDate}</AppText>
-        {firstDate !== lastDate && <AppText preset="caption">{lastDate}</AppText>}
+        {firstDate !== lastDate && (
+          <AppText preset="caption" style={styles.lastDate}>
+            {lastDate}
+          </AppText>
+        )}
       </SplitRow>
     </View>
   );
@@ -109,6 +112,7 @@ function renderSelectedDot({ x, y, point }) {
 
 const styles = StyleSheet.create({
   dateLabels: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  lastDate: { marginLeft: 'auto' },
   // The y axis labels shift the center of the plot to the right.
   centered: { justifyContent: 'center', paddingLeft: 40 },
 });

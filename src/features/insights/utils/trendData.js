@@ -3,6 +3,24 @@ import { convertFromMetric } from '@/shared/utils/units';
 /** Keeps the extremes off the plot's edges, and gives equal rates an axis with a range. */
 const AXIS_MARGIN_ML_PER_H = 100;
 
+const DAYS_PER_YEAR = 365;
+
+/** Each `value` is a number of days, or null for no limit. */
+export const RANGE_OPTIONS = [
+  { value: 92, label: '3 months' },
+  { value: DAYS_PER_YEAR, label: '1 year' },
+  { value: null, label: 'All' },
+];
+
+/** With more sessions than this, their dots would overlap. */
+export const MAX_DOT_COUNT = 60;
+
+/** Returns the range to open with: the last year if it fills the chart, and otherwise no limit. */
+export function getInitialDayCount(sessions, now) {
+  const lastYearSessions = filterRecentSessions(sessions, DAYS_PER_YEAR, now);
+  return lastYearSessions.length > MAX_DOT_COUNT ? DAYS_PER_YEAR : null;
+}
+
 /** Returns the sessions of the `dayCount` days before `now`, or all of them for a null `dayCount`. */
 export function filterRecentSessions(sessions, dayCount, now) {
   if (dayCount === null) return sessions;

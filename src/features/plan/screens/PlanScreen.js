@@ -56,7 +56,9 @@ function Planner() {
   const [temperatureInput, setTemperatureInput] = useState(createQuantityInput(null));
 
   const duration = validateDurationInput(durationInput);
-  const temperature = validateQuantityInput(temperatureInput, TEMPERATURE_RULE, units.temperature);
+  const temperature = isPro
+    ? validateQuantityInput(temperatureInput, TEMPERATURE_RULE, units.temperature)
+    : { value: null };
   const error = duration.error ?? temperature.error;
 
   function changeDuration(nextInput) {

@@ -7,7 +7,7 @@ import { useContentLayout } from '@/shared/hooks/useContentLayout';
 import { colors, spacing } from '@/shared/theme';
 
 export function PaywallHeading() {
-  const { isShortWindow } = useContentLayout();
+  const { hasLargeText, isShortWindow } = useContentLayout();
 
   return (
     <View style={styles.heading}>
@@ -17,7 +17,7 @@ export function PaywallHeading() {
         </RingFrame>
       )}
       <View style={styles.titles}>
-        <AppText role="heading" preset="title" isCentered>
+        <AppText role="heading" preset={hasLargeText ? 'titleSmall' : 'title'} isCentered>
           Sweatgauge Pro
         </AppText>
         <AppText color={colors.foregroundMuted} isCentered>

@@ -2,11 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/shared/services';
 
-import {
-  applyBillingTimeout,
-  BillingUnavailableError,
-  showBillingErrorToast,
-} from '../utils/billingErrors';
+import { applyBillingTimeout } from '../utils/applyBillingTimeout';
+import { BillingUnavailableError } from '../utils/billingErrors';
+import { showStoreUnreachableToast } from '../utils/billingToasts';
 
 /**
  * Fetches the store's price. `price.status` is 'loading', 'ready' (with `price.text`),
@@ -28,7 +26,7 @@ export function usePrice() {
       } catch (error) {
         const isUnavailable = error instanceof BillingUnavailableError;
         setPrice({ status: isUnavailable ? 'unavailable' : 'unreachable' });
-        if (isMounted && !isUnavailable) showBillingErrorToast(error);
+        if (isMounted && !isUnavailable) showStoreUnreachableToast();
       }
     }
 

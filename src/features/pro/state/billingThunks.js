@@ -3,7 +3,8 @@ import { playHaptic } from '@/shared/utils/haptics';
 import { showToast } from '@/shared/utils/toast';
 
 import { requestEnded, requestStarted, selectActiveRequest } from './billingSlice';
-import { applyBillingTimeout, showBillingErrorToast } from '../utils/billingErrors';
+import { applyBillingTimeout } from '../utils/applyBillingTimeout';
+import { showBillingErrorToast } from '../utils/billingToasts';
 
 /** The unsettled purchase of each Billing. It outlives the timeout, and a later press joins it. */
 const pendingPurchases = new WeakMap();

@@ -81,6 +81,7 @@ describe('a typed fluid amount', () => {
   test.each([
     ['1.5', 'metric', /must be in whole mL/],
     ['0,75', 'metric', /must be in whole mL/],
+    ['1.0', 'metric', /must be in whole mL/],
     ['0.750', 'metric', /must be in whole mL/],
     ['5001', 'metric', /0 to 5,000 mL\. If you drank more, test a shorter session/],
     ['1,500', 'imperial', /must be from 0\.0 to 169\.0 fl oz/],

@@ -1,6 +1,6 @@
 /** Shown for a field whose error is still hidden: it is blank, or the user is typing in it. */
 const NEXT_STEP_PROMPTS = {
-  weightBefore: 'Start with your weight before training',
+  weightBefore: 'Start with your weight before',
   weightAfter: 'Add your weight after to see your rate',
   sweatLoss: 'Add the fluid you drank to see your rate',
   duration: 'Add the duration to see your rate',

@@ -10,6 +10,9 @@ import { formatValidRange, formatValue } from '@/shared/utils/numberFormat';
 import { parseNumber } from '@/shared/utils/parseNumber';
 import { convertToMetric } from '@/shared/utils/units';
 
+/** Text such as "1.0" is a whole number, but in an mL input it almost certainly means liters. */
+const LITERS_PATTERN = /^\s*[1-9][.,]00?\s*$/;
+
 export function createQuantityInput(metricValue) {
   return { metricValue, text: '', unitSymbol: null };
 }
@@ -49,5 +52,6 @@ function parseQuantity(text, unit) {
   const numberText = text.replace(new RegExp(`(\\d)\\s*${unit.symbol}\\s*$`, 'i'), '$1');
   const { value, error } = parseNumber(numberText, unit);
   if (error) return { error };
+  if (unit.symbol === 'mL' && LITERS_PATTERN.test(numberText)) return { error: 'tooManyDecimals' };
   return { value: value === null ? null : convertToMetric(value, unit) };
 }

@@ -6,7 +6,7 @@ import { FormField } from '@/shared/components/FormField';
 import { InputButton } from '@/shared/components/InputButton';
 import { useUnits } from '@/shared/hooks/useUnits';
 import { selectUnitSystem } from '@/shared/state/settingsSlice';
-import { colors, spacing } from '@/shared/theme';
+import { spacing } from '@/shared/theme';
 import { removeFloatError } from '@/shared/utils/decimal';
 import { convertToMetric } from '@/shared/utils/units';
 
@@ -50,7 +50,7 @@ export function FluidField({ ref, input, error, onChange, onBlur }) {
             label={`Add ${increment} ${unit.symbol}`}
             onPress={() => addFluid(increment)}
           >
-            <AppText preset="bodyStrong" color={colors.foreground}>{`+${increment}`}</AppText>
+            <AppText preset="bodyStrong">{`+${increment}`}</AppText>
           </InputButton>
         ))}
       </View>

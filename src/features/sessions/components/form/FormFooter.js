@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { ValueText } from '@/shared/components/ValueText';
+import { useContentLayout } from '@/shared/hooks/useContentLayout';
 import { useUnits } from '@/shared/hooks/useUnits';
 import { colors, spacing } from '@/shared/theme';
 import { formatPercent, formatValue } from '@/shared/utils/numberFormat';
@@ -11,15 +13,22 @@ import { getFormPrompt } from '../../utils/getFormPrompt';
 import { hasDehydrationWarning, hasMassGain } from '../../utils/sweatCalculation';
 
 export function FormFooter({ form, isDraft, onSave }) {
+  const { hasLargeText } = useContentLayout();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // Above the keyboard, a summary in large text would leave no space for the focused input.
+  const showsSummary = !(hasLargeText && isKeyboardVisible);
+
   return (
-    <View style={styles.footer}>
-      <View accessible style={styles.summary}>
-        {form.sweatTest ? (
-          <LiveResult sweatTest={form.sweatTest} />
-        ) : (
-          <AppText preset="caption">{getFormPrompt(form, isDraft)}</AppText>
-        )}
-      </View>
+    <View style={[styles.footer, !hasLargeText && styles.row]}>
+      {showsSummary && (
+        <View accessible style={!hasLargeText && styles.summary}>
+          {form.sweatTest ? (
+            <LiveResult sweatTest={form.sweatTest} />
+          ) : (
+            <AppText preset="caption">{getFormPrompt(form, isDraft)}</AppText>
+          )}
+        </View>
+      )}
       <ActionButton label="Save" onPress={onSave} style={styles.saveButton} />
     </View>
   );
@@ -45,7 +54,8 @@ function LiveResult({ sweatTest }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  footer: { gap: spacing.md },
+  row: { alignItems: 'center', flexDirection: 'row' },
   summary: { flex: 1 },
   saveButton: { minWidth: '37%' },
 });

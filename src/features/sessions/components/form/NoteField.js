@@ -41,8 +41,6 @@ const styles = StyleSheet.create({
     color: colors.foreground,
     maxHeight: 160,
     minHeight: 72,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',

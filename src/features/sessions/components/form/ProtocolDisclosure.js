@@ -17,7 +17,8 @@ const PROTOCOL_STEPS = [
   'Towel dry and weigh again, on the same scale with no clothes.',
 ];
 
-export function ProtocolDisclosure() {
+/** Calls `onExpanded` once the steps have been laid out. */
+export function ProtocolDisclosure({ onExpanded }) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -39,7 +40,7 @@ export function ProtocolDisclosure() {
         />
       </TouchTarget>
       {isExpanded && (
-        <View style={styles.steps}>
+        <View onLayout={onExpanded} style={styles.steps}>
           <StepList steps={PROTOCOL_STEPS} />
         </View>
       )}

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { FieldPair } from '@/shared/components/FieldPair';
 import { FormScreen } from '@/shared/components/FormScreen';
-import { showToast } from '@/shared/utils/toast';
+import { hideToast, showToast } from '@/shared/utils/toast';
 
 import { ActivityPicker } from './ActivityPicker';
 import { DateTimeField } from './DateTimeField';
@@ -55,6 +55,8 @@ export function SessionForm({ values, editedSession, banner, onChange, onSaved }
   function handleSave() {
     if (form.sweatTest) {
       Keyboard.dismiss();
+      // A toast from an earlier, invalid attempt would contradict the result.
+      hideToast();
       saveSession(form.sweatTest);
       return;
     }
@@ -135,7 +137,7 @@ export function SessionForm({ values, editedSession, banner, onChange, onSaved }
         onChange={(note) => changeField('note', note)}
         onBlur={() => revealErrors(['note'])}
       />
-      <ProtocolDisclosure />
+      <ProtocolDisclosure onExpanded={() => scrollViewRef.current.scrollToEnd()} />
     </FormScreen>
   );
 }

@@ -50,7 +50,7 @@ export function SessionResult({ session, detail }) {
         <NoticeCard
           glyph={IconClock}
           title="Short tests are rough"
-          message="A test of 45 minutes or more gives a steadier rate."
+          message="45 minutes or more gives a steadier rate."
         />
       )}
     </>
