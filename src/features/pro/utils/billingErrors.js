@@ -1,7 +1,7 @@
 /** The device has no store that the app can sell through. */
 export class BillingUnavailableError extends Error {}
 
-/** The user dismissed the store's sign-in prompt during a restore. */
+/** StoreKit cancelled a restore: the user dismissed its sign-in prompt, or the connection failed. */
 export class RestoreCancelledError extends Error {}
 
 /** A Billing call did not settle in time. The call itself may still succeed. */

@@ -11,7 +11,7 @@ export function showBillingErrorToast(error) {
     // The user may still be in the store's payment sheet, so this does not claim a failure.
     showToast('info', 'The store hasn’t answered yet. Any purchase it confirms will unlock Pro.');
   } else if (error instanceof RestoreCancelledError) {
-    showToast('info', 'Restore cancelled.');
+    showToast('error', 'The restore did not complete. It needs a connection and your sign-in.');
   } else if (error instanceof BillingUnavailableError) {
     showToast('error', 'Purchases aren’t available on this device.');
   } else {

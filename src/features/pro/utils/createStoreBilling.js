@@ -43,6 +43,8 @@ export function createStoreBilling(nativeModule) {
   }
 
   async function restore() {
+    // Checked first, because an offline sync can also return 'userCancelled'.
+    await assertStoreReachable();
     const outcome = await requireModule().syncTransactions();
     if (outcome === 'userCancelled') {
       throw new RestoreCancelledError('syncTransactions returned "userCancelled"');

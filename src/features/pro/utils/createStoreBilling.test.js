@@ -93,6 +93,13 @@ describe('restore', () => {
     await expect(billing.restore()).resolves.toEqual({ found });
   });
 
+  test('rejects with the network error, not as cancelled, when the store is unreachable', async () => {
+    nativeModule.getDisplayPrice.mockRejectedValue(NETWORK_ERROR);
+    nativeModule.syncTransactions.mockResolvedValue('userCancelled');
+
+    await expect(billing.restore()).rejects.toBe(NETWORK_ERROR);
+  });
+
   test('rejects when the sync fails', async () => {
     nativeModule.syncTransactions.mockRejectedValue(NETWORK_ERROR);
 
