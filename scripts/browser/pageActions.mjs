@@ -10,7 +10,7 @@ export const BASIC_TEST_INPUTS = {
 const IS_ON_TOP_SCREEN = 'not(ancestor::*[@aria-hidden="true"])';
 
 /** Returns a locator for the control whose label is `label`, alone or followed by "," or ":". */
-export function locateControl(page, label) {
+function locateControl(page, label) {
   const hasLabel = `starts-with(concat(translate(@aria-label, ":", ","), ","), "${label},")`;
   return page.locator(`xpath///*[${hasLabel} and ${IS_ON_TOP_SCREEN}]`);
 }

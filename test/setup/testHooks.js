@@ -1,5 +1,7 @@
 import { AccessibilityInfo, Alert } from 'react-native';
 
+import { setWindowSize } from '../helpers/setWindowSize';
+
 const NOW = new Date('2026-08-16T12:00:00.000Z');
 
 // Node takes its default locale from the environment, so the device locale is pinned here.
@@ -12,6 +14,7 @@ Intl.DateTimeFormat = class extends DateTimeFormat {
 
 beforeEach(() => {
   global.setTimeZone('UTC');
+  setWindowSize({ width: 390, height: 844, fontScale: 1 });
   jest.useFakeTimers({ now: NOW });
   jest.spyOn(Alert, 'alert').mockImplementation(() => {});
   jest.spyOn(AccessibilityInfo, 'announceForAccessibility');

@@ -32,6 +32,7 @@ export const textPresets = {
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: semiBold, fontSize: 13, lineHeight: 18, color: colors.foregroundMuted },
+  labelSmall: { fontFamily: semiBold, fontSize: 12, lineHeight: 18 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18, color: colors.foregroundMuted },
   overline: {
     fontFamily: semiBold,

@@ -6,7 +6,7 @@ import { getHeatBand } from '@/shared/utils/heatBands';
 export const SIP_INTERVAL_MIN = 20;
 
 /** NIOSH advises at most 48 fl oz (1,420 mL) an hour. */
-export const MAX_INTAKE_ML_PER_H = 1400;
+const MAX_INTAKE_ML_PER_H = 1400;
 
 /** Returns the fluid that replaces the expected sweat loss. `sessions` must not be empty. */
 export function calculatePlan({ sessions, durationMin, temperatureC }) {
