@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
+import { DeferredContent } from '@/shared/components/DeferredContent';
 import { FieldPair } from '@/shared/components/FieldPair';
 import { FormScreen } from '@/shared/components/FormScreen';
 import { hideToast, showToast } from '@/shared/utils/toast';
@@ -105,39 +106,41 @@ export function SessionForm({ values, editedSession, banner, onChange, onSaved }
         secondError={visibleErrors.weightAfter}
         hint="Same scale, no clothes, towel dry."
       />
-      <FluidField
-        ref={fluidRef}
-        input={values.fluid}
-        error={visibleErrors.fluid ?? visibleErrors.sweatLoss}
-        onChange={(input) => changeField('fluid', input)}
-        onBlur={() => revealErrors(['fluid', 'sweatLoss'])}
-      />
-      <FieldPair
-        minWidth={DURATION_PAIR_WIDTH}
-        firstField={
-          <DurationField ref={durationRef} label="Duration" {...getInputProps('duration')} />
-        }
-        firstError={visibleErrors.duration}
-        secondField={<TemperatureField ref={temperatureRef} {...getInputProps('temperature')} />}
-        secondError={visibleErrors.temperature}
-      />
-      <DateTimeField
-        timestamp={values.performedAt}
-        error={visibleErrors.performedAt}
-        onChange={(timestamp) => changeField('performedAt', timestamp)}
-        onBlur={() => revealErrors(['performedAt'])}
-        onLayout={(event) => {
-          dateFieldOffsetRef.current = event.nativeEvent.layout.y;
-        }}
-      />
-      <NoteField
-        ref={noteRef}
-        note={values.note}
-        error={visibleErrors.note}
-        onChange={(note) => changeField('note', note)}
-        onBlur={() => revealErrors(['note'])}
-      />
-      <ProtocolDisclosure onExpanded={() => scrollViewRef.current.scrollToEnd()} />
+      <DeferredContent>
+        <FluidField
+          ref={fluidRef}
+          input={values.fluid}
+          error={visibleErrors.fluid ?? visibleErrors.sweatLoss}
+          onChange={(input) => changeField('fluid', input)}
+          onBlur={() => revealErrors(['fluid', 'sweatLoss'])}
+        />
+        <FieldPair
+          minWidth={DURATION_PAIR_WIDTH}
+          firstField={
+            <DurationField ref={durationRef} label="Duration" {...getInputProps('duration')} />
+          }
+          firstError={visibleErrors.duration}
+          secondField={<TemperatureField ref={temperatureRef} {...getInputProps('temperature')} />}
+          secondError={visibleErrors.temperature}
+        />
+        <DateTimeField
+          timestamp={values.performedAt}
+          error={visibleErrors.performedAt}
+          onChange={(timestamp) => changeField('performedAt', timestamp)}
+          onBlur={() => revealErrors(['performedAt'])}
+          onLayout={(event) => {
+            dateFieldOffsetRef.current = event.nativeEvent.layout.y;
+          }}
+        />
+        <NoteField
+          ref={noteRef}
+          note={values.note}
+          error={visibleErrors.note}
+          onChange={(note) => changeField('note', note)}
+          onBlur={() => revealErrors(['note'])}
+        />
+        <ProtocolDisclosure onExpanded={() => scrollViewRef.current.scrollToEnd()} />
+      </DeferredContent>
     </FormScreen>
   );
 }
