@@ -68,7 +68,12 @@ export function AppNavigator() {
           component={EditSessionScreen}
           options={{ title: 'Edit test', ...FORM_OPTIONS }}
         />
-        <Stack.Screen name={ROUTES.insights} component={InsightsScreen} />
+        {/* On iOS 26, a full-screen back swipe would take over a scrub of the chart. */}
+        <Stack.Screen
+          name={ROUTES.insights}
+          component={InsightsScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
         {/* Not a modal, because a native modal would cover the toasts. */}
         <Stack.Screen
