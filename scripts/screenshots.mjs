@@ -11,7 +11,9 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DURATION_MS = 1000;
 const namePattern = new RegExp(process.argv[2] ?? '');
 
-/** Runs in the page. Sets `scrollTop` on the top screen's scroll view and returns whether it moved. */
+/**
+ * Runs in the page. Sets `scrollTop` on the top screen's scroll view and returns whether it moved.
+ */
 function scrollContent(scrollTop) {
   const scrollView = [...document.querySelectorAll('div')].findLast(
     (element) => getComputedStyle(element).overflowY === 'auto',

@@ -20,7 +20,10 @@ const LOAD_ERROR_MESSAGES = {
   damaged: 'Some saved sessions are damaged and couldn’t be loaded.',
 };
 
-/** The text is English and the chart's time axis runs left to right, so no locale mirrors the layout. */
+/**
+ * The text is English and the chart's time axis runs left to right, so no locale mirrors the
+ * layout.
+ */
 const ROOT_STYLE = { backgroundColor: colors.background, direction: 'ltr', flex: 1 };
 
 SplashScreen.preventAutoHideAsync();

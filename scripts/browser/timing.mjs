@@ -3,7 +3,9 @@
  * launch time, and defines `window.recordLatency`, which sets it to the latency of the next input.
  */
 export function installTiming() {
-  /** Records the time from `startTimeMs` to the end of the first frame in which `isDone()` holds. */
+  /**
+   * Records the time from `startTimeMs` to the end of the first frame in which `isDone()` holds.
+   */
   async function recordElapsedTime(startTimeMs, isDone) {
     do {
       await new Promise(requestAnimationFrame);

@@ -1,6 +1,8 @@
 import { colors, fontFamilies } from '@/shared/theme';
 
-/** React Navigation's theme. Its fonts omit `fontWeight`, with which Android drops a loaded font. */
+/**
+ * React Navigation's theme. Its fonts omit `fontWeight`, with which Android drops a loaded font.
+ */
 export const navigationTheme = {
   dark: true,
   colors: {

@@ -62,7 +62,9 @@ const SETTING_VALIDATORS = {
   lastPlanDurationMin: Number.isInteger,
 };
 
-/** Returns the valid sessions in `text`, one per id. `isDamaged` is true if any data was dropped. */
+/**
+ * Returns the valid sessions in `text`, one per id. `isDamaged` is true if any data was dropped.
+ */
 export function parseSessions(text) {
   const records = text === null ? [] : parseJson(text);
   if (!Array.isArray(records)) return { sessions: [], isDamaged: true };

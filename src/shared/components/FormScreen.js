@@ -27,7 +27,9 @@ const TOOLBAR_COLORS = {
 };
 const TOOLBAR_THEME = { light: TOOLBAR_COLORS, dark: TOOLBAR_COLORS };
 
-/** The container of a screen with inputs. The keyboard covers neither the focused one nor `footer`. */
+/**
+ * The container of a screen with inputs. The keyboard covers neither the focused one nor `footer`.
+ */
 export function FormScreen({ scrollViewRef, footer, children }) {
   const { gutter, bottomPadding } = useContentLayout();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -63,7 +65,7 @@ export function FormScreen({ scrollViewRef, footer, children }) {
           {footer}
         </KeyboardStickyView>
       )}
-      {/* The closed toolbar is only moved off-screen, where a screen reader would still reach it. */}
+      {/* The closed toolbar is only off-screen, where a screen reader would still reach it. */}
       <KeyboardToolbar theme={TOOLBAR_THEME} aria-hidden={!isKeyboardVisible} />
     </View>
   );

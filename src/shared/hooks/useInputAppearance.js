@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { applyOpacity, colors } from '../theme';
 
-/** Returns the border style for an input's focus and error state, and the props for its TextInput. */
+/**
+ * Returns the border style for an input's focus and error state, and the props for its TextInput.
+ */
 export function useInputAppearance({ hasError, onBlur }) {
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.outline;

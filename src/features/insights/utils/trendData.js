@@ -21,7 +21,9 @@ export function getInitialDayCount(sessions, now) {
   return lastYearSessions.length > MAX_DOT_COUNT ? DAYS_PER_YEAR : null;
 }
 
-/** Returns the sessions of the `dayCount` days before `now`, or all of them for a null `dayCount`. */
+/**
+ * Returns the sessions of the `dayCount` days before `now`, or all of them for a null `dayCount`.
+ */
 export function filterRecentSessions(sessions, dayCount, now) {
   if (dayCount === null) return sessions;
 

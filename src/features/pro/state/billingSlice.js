@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** `activeRequest` is the request that the screens show progress for: 'purchase', 'restore' or null. */
+/**
+ * `activeRequest` is the request that the screens show progress for: 'purchase', 'restore' or null.
+ */
 export const billingSlice = createSlice({
   name: 'billing',
   initialState: { activeRequest: null },

@@ -10,7 +10,9 @@ import { formatValue } from '@/shared/utils/numberFormat';
 import { ACTIVITY_GLYPHS } from './activityGlyphs';
 import { HeatBandBadge } from './HeatBandBadge';
 
-/** The rate and heat band of `session`. `detail` follows the activity, and `children` end the row. */
+/**
+ * The rate and heat band of `session`. `detail` follows the activity, and `children` end the row.
+ */
 export function SweatRateCard({ session, label, detail, children }) {
   const units = useUnits();
 
